@@ -1,0 +1,91 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Screen } from '../src/components/common/Screen';
+import { LoadingMessage, StatusMessage } from '../src/components/common/StatusMessage';
+import { useAppDispatch, useAppSelector } from '../src/hooks/useAppStore';
+import { launchApp } from '../src/store/thunks/lifecycle';
+import { FONT_ASSETS } from './fontAssets';
+import { RootNavigator } from './navigation/RootNavigator';
+
+/** After this long, the loading screen replaces the splash screen. */
+const SLOW_LAUNCH_MS = 1500;
+
+function StatusScreen({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Screen>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </Screen>
+  );
+}
+
+function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <StatusScreen>
+      <StatusMessage
+        isError
+        title="Something went wrong"
+        detail="Everything you saved is still on this phone."
+        action={{ label: 'Try again', onPress: () => resetErrorBoundary() }}
+      />
+    </StatusScreen>
+  );
+}
+
+/** Keeps the splash screen up until the fonts and the diary are loaded, or loading has failed. */
+export function LaunchGate(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => state.diary.status);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [isSlowLaunch, setIsSlowLaunch] = useState(false);
+  const isLoading = status === 'loading';
+  const hasContent = (areFontsLoaded || fontError !== null) && (!isLoading || isSlowLaunch);
+
+  useEffect(() => {
+    if (!isLoading) return;
+    const timer = setTimeout(() => setIsSlowLaunch(true), SLOW_LAUNCH_MS);
+    return () => clearTimeout(timer);
+  }, [isLoading]);
+
+  useEffect(() => {
+    if (hasContent) SplashScreen.hide();
+  }, [hasContent]);
+
+  if (!hasContent) return null;
+  if (status === 'ready') {
+    return (
+      <ErrorBoundary FallbackComponent={RenderErrorScreen}>
+        <RootNavigator />
+      </ErrorBoundary>
+    );
+  }
+  return (
+    <StatusScreen>
+      {status === 'loading' && <LoadingMessage text="Opening your diary…" />}
+      {status === 'readFailed' && (
+        <StatusMessage
+          isError
+          title="Your diary couldn’t be opened"
+          detail="Nothing has been changed or lost. If this keeps happening, restart the phone."
+          action={{ label: 'Try again', onPress: () => void dispatch(launchApp()) }}
+        />
+      )}
+      {status === 'updateRequired' && (
+        <StatusMessage
+          isError
+          title="Please update Tidemark"
+          detail="This diary was saved by a newer version. It is untouched, and will open once the app is updated."
+        />
+      )}
+    </StatusScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: 8 },
+});

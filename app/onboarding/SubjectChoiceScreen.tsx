@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '../../src/components/common/Button';
+import { Expression } from '../../src/components/common/Expression';
+import {
+  SUBJECT_QUESTION,
+  SubjectLabelField,
+  type SubjectLabelForm,
+} from '../../src/components/common/SubjectLabelField';
+import { OnboardingStep } from '../../src/components/onboarding/OnboardingStep';
+import { optionalSubjectLabelSchema } from '../../src/data/schemas';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import type { StackProps } from '../navigation/routes';
+
+const resolver = zodResolver(z.object({ subjectLabel: optionalSubjectLabelSchema }));
+
+export function SubjectChoiceScreen({
+  navigation,
+  route,
+}: StackProps<'SubjectChoice'>): ReactElement {
+  const { control, handleSubmit } = useForm<SubjectLabelForm>({
+    resolver,
+    mode: 'onChange',
+    defaultValues: { subjectLabel: '' },
+  });
+
+  const submitForm = handleSubmit(({ subjectLabel }) => {
+    Keyboard.dismiss();
+    navigation.navigate('Permission', {
+      mode: route.params.mode,
+      subjectLabel: subjectLabel || DEFAULT_SETTINGS.subjectLabel,
+    });
+  });
+
+  return (
+    <OnboardingStep
+      stepNumber={3}
+      heading={{ title: SUBJECT_QUESTION, subtitle: 'Yourself, or someone you care for.' }}
+      footer={<Button label="Continue" onPress={() => void submitForm()} />}
+    >
+      <SubjectLabelField
+        control={control}
+        placeholder={DEFAULT_SETTINGS.subjectLabel}
+        onSubmit={() => void submitForm()}
+      />
+      <View style={styles.artwork}>
+        <Expression mode="mood" value={7} size={132} />
+        <Expression mode="pain" value={1} size={88} />
+      </View>
+    </OnboardingStep>
+  );
+}
+
+const styles = StyleSheet.create({
+  artwork: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    alignSelf: 'center',
+    marginVertical: 'auto',
+  },
+});
