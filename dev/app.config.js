@@ -1,0 +1,9 @@
+const { version } = require('../package.json');
+
+module.exports = {
+  name: 'Tidemark',
+  slug: 'tidemark-dev',
+  version,
+  platforms: ['web'],
+  web: { favicon: '../assets/icons/icon.png' },
+};
