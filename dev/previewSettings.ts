@@ -4,8 +4,7 @@ import { createEmitter } from './fakes/emitter';
 
 export const PREVIEW_SETTINGS_KEY = 'tidemark-preview';
 
-export const FAULTS = ['write', 'read', 'share', 'picker'] as const;
-export type Fault = (typeof FAULTS)[number];
+export type Fault = 'write' | 'read' | 'share' | 'picker';
 
 export interface PreviewValues {
   clockOffsetMs: number;

@@ -18,7 +18,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <View
       role="tablist"
-      style={[styles.bar, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          backgroundColor: colors.background,
+          borderColor: colors.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}
     >
       {TABS.map(({ name, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
@@ -44,6 +51,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 5 },
 });

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../src/components/common/Button';
-import { Expression } from '../../src/components/common/Expression';
 import {
   SUBJECT_QUESTION,
   SubjectLabelField,
   type SubjectLabelForm,
 } from '../../src/components/common/SubjectLabelField';
+import { CompanionArtwork } from '../../src/components/onboarding/CompanionArtwork';
 import { OnboardingStep } from '../../src/components/onboarding/OnboardingStep';
 import { optionalSubjectLabelSchema } from '../../src/data/schemas';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
@@ -47,19 +47,7 @@ export function SubjectChoiceScreen({
         placeholder={DEFAULT_SETTINGS.subjectLabel}
         onSubmit={() => void submitForm()}
       />
-      <View style={styles.artwork}>
-        <Expression mode="mood" value={7} size={132} />
-        <Expression mode="pain" value={1} size={88} />
-      </View>
+      <CompanionArtwork />
     </OnboardingStep>
   );
 }
-
-const styles = StyleSheet.create({
-  artwork: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    alignSelf: 'center',
-    marginVertical: 'auto',
-  },
-});

@@ -10,6 +10,9 @@ import type { Clock } from '../../src/services/clock';
 import { createEmitter } from '../fakes/emitter';
 import { FakeWatchChannel } from '../fakes/fakeWatchChannel';
 
+/** "Saved" goes away by itself. A rejection stays until the user dismisses it. */
+const SAVED_DISPLAY_MS = 3000;
+
 export interface WatchSlot extends SlotKey {
   name: string;
 }
@@ -111,7 +114,11 @@ export class SimulatedWatch {
         const submission = this.submissions.find(
           ({ entry }) => entry.messageId === message.messageId,
         );
-        if (submission) submission.answer ??= message;
+        if (!submission || submission.answer) continue;
+        submission.answer = message;
+        if (message.result === 'saved') {
+          setTimeout(() => this.dismissAnswer(submission), SAVED_DISPLAY_MS);
+        }
       }
     }
     this.changes.emit();

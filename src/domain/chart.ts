@@ -1,12 +1,12 @@
 import { MODES, type Mode } from '../constants/modes';
-import { calculateStatistics, getModeEntries, type HistoryRow, type ModeSummary } from './history';
+import { calculateStatistics, type HistoryRow, type ModeSummary } from './history';
 
 const MIN_COLUMN_WIDTH = 2.4;
 const MIN_DIVIDER_GAP = 6;
 export const BUCKET_COUNT = 40;
 
 export interface ChartPoint extends ModeSummary {
-  /** Distance from the plot's left edge to the centre of the column. */
+  /** Distance from the plot's left edge to the mean position of the point's rows. */
   x: number;
   /** One value per entry, or only the average when rows are grouped. */
   markValues: number[];
@@ -26,36 +26,34 @@ export interface ChartModel {
   dividers: ChartDivider[];
 }
 
-function splitIntoColumns(rows: readonly HistoryRow[], columnCount: number): HistoryRow[][] {
+type PositionedRow = HistoryRow & { x: number };
+
+function splitIntoColumns(rows: PositionedRow[], columnCount: number): PositionedRow[][] {
   const getBoundary = (index: number): number => Math.round((index * rows.length) / columnCount);
   return Array.from({ length: columnCount }, (_, index) =>
     rows.slice(getBoundary(index), getBoundary(index + 1)),
   );
 }
 
-function buildSegments(
-  columns: HistoryRow[][],
-  mode: Mode,
-  columnWidth: number,
-  isGrouped: boolean,
-): ChartPoint[][] {
+function buildSegments(columns: PositionedRow[][], mode: Mode, isGrouped: boolean): ChartPoint[][] {
   const segments: ChartPoint[][] = [];
   let segment: ChartPoint[] = [];
-  columns.forEach((columnRows, index) => {
-    const entries = getModeEntries(columnRows, mode);
+  for (const column of columns) {
+    const rows = column.filter((row) => row.mode === mode);
+    const entries = rows.flatMap((row) => row.entries);
     const statistics = calculateStatistics(entries);
     if (!statistics) {
       segment = [];
-      return;
+      continue;
     }
     if (segment.length === 0) segments.push(segment);
     segment.push({
       mode,
       ...statistics,
-      x: (index + 0.5) * columnWidth,
+      x: rows.reduce((sum, row) => sum + row.x, 0) / rows.length,
       markValues: isGrouped ? [statistics.average] : entries.map((entry) => entry.value),
     });
-  });
+  }
   return segments;
 }
 
@@ -85,13 +83,15 @@ function buildDividers(
 
 /** Lays out `rows` (oldest first) as one column each, or as buckets if those are too narrow. */
 export function buildChartModel(rows: readonly HistoryRow[], plotWidth: number): ChartModel {
-  const isGrouped = rows.length > BUCKET_COUNT && plotWidth / rows.length < MIN_COLUMN_WIDTH;
-  const columns = splitIntoColumns(rows, isGrouped ? BUCKET_COUNT : rows.length);
+  const rowWidth = plotWidth / rows.length;
+  const isGrouped = rows.length > BUCKET_COUNT && rowWidth < MIN_COLUMN_WIDTH;
+  const positionedRows = rows.map((row, index) => ({ ...row, x: (index + 0.5) * rowWidth }));
+  const columns = splitIntoColumns(positionedRows, isGrouped ? BUCKET_COUNT : rows.length);
   const columnWidth = plotWidth / columns.length;
   return {
     columnWidth,
     isGrouped,
-    segments: MODES.flatMap((mode) => buildSegments(columns, mode, columnWidth, isGrouped)),
+    segments: MODES.flatMap((mode) => buildSegments(columns, mode, isGrouped)),
     dividers: buildDividers(rows, plotWidth, isGrouped ? 2 * columnWidth : MIN_DIVIDER_GAP),
   };
 }

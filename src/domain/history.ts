@@ -62,7 +62,7 @@ export function getRowCells(row: HistoryRow): { slot: SlotId; entry: Entry | und
   }));
 }
 
-export function getModeEntries(rows: readonly HistoryRow[], mode: Mode): Entry[] {
+function getModeEntries(rows: readonly HistoryRow[], mode: Mode): Entry[] {
   return rows.flatMap((row) => (row.mode === mode ? row.entries : []));
 }
 

@@ -113,7 +113,7 @@ export const LevelChart = memo(function LevelChart({
                     stroke={colors[mode]}
                     strokeOpacity={0.2}
                     strokeWidth={Math.min(bandWidth, model.columnWidth * 0.8)}
-                    strokeLinecap="round"
+                    strokeLinecap={model.isGrouped ? 'butt' : 'round'}
                   />
                   <Path
                     d={averages}

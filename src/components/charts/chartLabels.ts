@@ -9,6 +9,7 @@ import type { LocalDate } from '../../domain/types';
 const CHARACTER_WIDTH = 6.6;
 const LABEL_GAP = 4;
 const MAX_DATE_LABEL_COUNT = 5;
+const MAX_DIVIDER_LABEL_COUNT = 3;
 
 export interface ChartLabel {
   text: string;
@@ -80,8 +81,9 @@ export function buildDateLabels(
   return [createRowLabel(rows.length - 1)];
 }
 
-/** Names each divider whose label would stand over no other divider. */
+/** Names each of a few dividers whose label would stand over no other divider. */
 export function buildDividerLabels(dividers: ChartDivider[], area: LabelArea): ChartLabel[] {
+  if (dividers.length > MAX_DIVIDER_LABEL_COUNT) return [];
   const labels = dividers
     .map(({ x, mode }) => ({ ...createLabel(`Switched to ${MODE_NAMES[mode]}`, x, area), mode }))
     .filter(({ left, width }) => {

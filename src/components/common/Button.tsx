@@ -49,14 +49,15 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { container, textColor } = getAppearance(isDisabled ? 'disabled' : variant, colors);
+  const isGreyedOut = isDisabled && variant !== 'text';
+  const { container, textColor } = getAppearance(isGreyedOut ? 'disabled' : variant, colors);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, container, style]}
+      style={[styles.button, container, isDisabled && !isGreyedOut && styles.faded, style]}
     >
       {variant === 'primary' && !isDisabled && (
         <LinearGradient colors={FIXED_COLORS.goldGradient} style={styles.gradient} />
@@ -85,6 +86,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
+  faded: { opacity: 0.4 },
   glow: { boxShadow: '0 2px 12px rgba(207, 162, 60, 0.25)' },
   gradient: { position: 'absolute', inset: 0, borderRadius: RADIUS.button },
   label: { flexShrink: 1 },

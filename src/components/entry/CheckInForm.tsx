@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
-    paddingBottom: SPACING.sm,
+    paddingBottom: SPACING.md,
   },
-  compactControls: { gap: 2, paddingTop: 6, paddingBottom: SPACING.xs },
+  compactControls: { gap: 2, paddingTop: 6, paddingBottom: 6 },
 });

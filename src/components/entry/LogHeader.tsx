@@ -13,6 +13,8 @@ import { ModeChip, SubjectChip } from '../common/Chip';
 import { Title } from '../common/Title';
 import { SlotStrip } from './SlotStrip';
 
+const SHORT_LABEL_LENGTH = 5;
+
 export const LogHeader = memo(function LogHeader(): ReactElement {
   const { isLargeText } = useTheme();
   const { isShort } = useScreenSize();
@@ -21,8 +23,11 @@ export const LogHeader = memo(function LogHeader(): ReactElement {
   const settings = useAppSelector(selectSettings);
 
   const subjectChip = <SubjectChip label={settings.subjectLabel} />;
-  // The pending chip is wide, so the subject moves down to the date's line.
-  const isSubjectBesideDate = isLargeText || (isShort && settings.pendingMode !== null);
+  // The date's line has more room than the title's, which also holds the mode chip.
+  const isSubjectBesideDate =
+    isLargeText ||
+    settings.subjectLabel.length > SHORT_LABEL_LENGTH ||
+    (isShort && settings.pendingMode !== null);
 
   return (
     <View>
@@ -34,7 +39,7 @@ export const LogHeader = memo(function LogHeader(): ReactElement {
         </View>
       </View>
       <View style={[styles.line, isLargeText && styles.wrapped]}>
-        <AppText variant="secondary" color="secondaryText" maxScale={1.5}>
+        <AppText variant="secondary" color="secondaryText" maxScale={1.5} style={styles.date}>
           {formatDate(localDate, 'weekdayDate')}
         </AppText>
         {isSubjectBesideDate && <View style={styles.chips}>{subjectChip}</View>}
@@ -51,6 +56,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
+  date: { flexShrink: 0 },
   wrapped: { flexWrap: 'wrap', rowGap: SPACING.xs },
   chips: { flexDirection: 'row', flexShrink: 1, gap: 6, marginVertical: 1 },
 });

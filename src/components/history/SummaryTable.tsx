@@ -5,12 +5,14 @@ import { MODE_DIRECTIONS, MODE_NAMES } from '../../constants/modes';
 import { SPACING } from '../../constants/spacing';
 import { formatAverage, formatCount } from '../../domain/formats';
 import type { ModeSummary } from '../../domain/history';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
 import { ModeMark } from '../common/ModeMark';
 import { describeSummary } from './historyText';
 
-const MAX_TABLE_SCALE = 1.05;
+/** The columns have no room to grow. Large text gets the stacked layout instead. */
+const MAX_TABLE_SCALE = 1;
 
 export const SUMMARY_COLUMNS: {
   heading: string;
@@ -19,8 +21,8 @@ export const SUMMARY_COLUMNS: {
 }[] = [
   { heading: 'Average', flex: 1, format: ({ average }) => formatAverage(average) },
   { heading: 'Lowest', flex: 1, format: ({ lowest }) => String(lowest) },
-  { heading: 'Highest', flex: 1, format: ({ highest }) => String(highest) },
-  { heading: 'Entries', flex: 1.25, format: ({ entryCount }) => formatCount(entryCount) },
+  { heading: 'Highest', flex: 1.08, format: ({ highest }) => String(highest) },
+  { heading: 'Entries', flex: 1.12, format: ({ entryCount }) => formatCount(entryCount) },
 ];
 
 function ModeHeading({ mode, maxScale }: ModeSummary & { maxScale?: number }): ReactElement {
@@ -54,13 +56,19 @@ function StackedFigures({ summary }: { summary: ModeSummary }): ReactElement {
 }
 
 function RowFigures({ summary }: { summary: ModeSummary }): ReactElement {
+  const variant = useScreenSize().isShort ? 'bodyStrong' : 'figure';
   return (
     <View style={styles.row}>
       <View style={styles.modeColumn}>
         <ModeHeading {...summary} maxScale={MAX_TABLE_SCALE} />
       </View>
       {SUMMARY_COLUMNS.map(({ heading, flex, format }) => (
-        <AppText key={heading} variant="figure" maxScale={1} style={[styles.cell, { flex }]}>
+        <AppText
+          key={heading}
+          variant={variant}
+          maxScale={MAX_TABLE_SCALE}
+          style={[styles.cell, { flex }]}
+        >
           {format(summary)}
         </AppText>
       ))}
@@ -81,7 +89,7 @@ export function SummaryTable({ summaries }: { summaries: ModeSummary[] }): React
               key={heading}
               variant="caption"
               color="secondaryText"
-              maxScale={1}
+              maxScale={MAX_TABLE_SCALE}
               style={[styles.cell, { flex }]}
             >
               {heading}
@@ -101,7 +109,7 @@ export function SummaryTable({ summaries }: { summaries: ModeSummary[] }): React
 const styles = StyleSheet.create({
   table: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
-  modeColumn: { width: 64 },
+  modeColumn: { width: 62 },
   modeName: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   cell: { textAlign: 'right' },
   stack: { paddingBottom: SPACING.sm },

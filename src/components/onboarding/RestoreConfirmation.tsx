@@ -10,6 +10,7 @@ import { restoreBackup } from '../../store/thunks/backup';
 import { Button } from '../common/Button';
 import { ErrorNotice } from '../common/Notice';
 import { BackupPreview } from './BackupPreview';
+import { CompanionArtwork } from './CompanionArtwork';
 import { OnboardingStep } from './OnboardingStep';
 import { ProgressBar } from './ProgressBar';
 
@@ -66,6 +67,7 @@ export function RestoreConfirmation({
     >
       <BackupPreview backup={backup} />
       {isRunning && <ProgressBar label="Restoring the diary" fraction={progress} />}
+      <CompanionArtwork />
     </OnboardingStep>
   );
 }

@@ -16,7 +16,7 @@ import { formatDateSpan } from '../history/historyText';
 
 const CAPACITY = SHARE_IMAGE_COLUMN_COUNT * SHARE_IMAGE_ROWS_PER_COLUMN;
 const MIN_ROWS_PER_COLUMN = 4;
-const CELL_WIDTH = 28;
+const CELL_WIDTH = 25;
 const CELL_GAP = 2;
 
 interface ShareListProps {
@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   legend: { flexDirection: 'row', gap: SPACING.lg },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   legendNote: { flex: 1, textAlign: 'right' },
-  columns: { flexDirection: 'row', gap: 10 },
+  columns: { flexDirection: 'row', gap: 20 },
   column: { flex: 1 },
   row: { height: 17, flexDirection: 'row', alignItems: 'center', gap: CELL_GAP },
   date: { flex: 1, paddingLeft: 1, fontSize: 11 },

@@ -24,7 +24,7 @@ export function ShareSummary({ summary, rows, numericDisplay }: ShareSummaryProp
   const { mode } = summary;
   const slotAverages = calculateSlotAverages(rows, mode).map(
     ({ slot, average }) =>
-      `${SLOT_NAMES[slot]} ${average === undefined ? '–' : formatAverage(average)}`,
+      `${SLOT_NAMES[slot]} ${average === undefined ? 'none' : formatAverage(average)}`,
   );
   const scaleKey = SCALE_KEY_VALUES.map((value) => `${value} ${getScaleLevel(mode, value).label}`);
 

@@ -22,8 +22,9 @@ export function launchApp(): AppThunk {
 
 /** Runs on return to the foreground: the time, the zone and the permission may all have changed. */
 export function resumeApp(): AppThunk {
-  return async (dispatch) => {
-    await dispatch(refreshTime());
+  return async (dispatch, getState) => {
+    // A watch message can launch the app while the phone is locked and its storage is unreadable.
+    await dispatch(getState().diary.status === 'readFailed' ? loadDiary() : refreshTime());
     dispatch(synchronizeDevice());
   };
 }
