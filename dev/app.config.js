@@ -5,5 +5,4 @@ module.exports = {
   slug: 'tidemark-dev',
   version,
   platforms: ['web'],
-  web: { favicon: '../assets/icons/icon.png' },
 };

@@ -53,6 +53,7 @@ writePng('assets/icons/adaptive-foreground.png', createPebble(0.58), 1024);
 writePng('assets/icons/adaptive-monochrome.png', createSilhouette(0.58), 1024);
 writePng('assets/icons/notification.png', createSilhouette(1.15), 96);
 writePng('assets/icons/splash.png', createPebble(0.95), 768);
+writePng('dev/public/favicon.png', createPebble(1.15), 64);
 
 // Prebuild cannot rasterize SVG, so the watch target takes these renderings of the same files.
 for (const fileName of readdirSync(SOURCE_DIRECTORY)) {

@@ -107,11 +107,11 @@ export class Preview {
     await this.page.clock.fastForward(Date.parse(time) - nowMs);
   }
 
-  /** Widens the window for as long as `useTools` runs, so that the dev tools are present. */
-  async withDevTools(useTools) {
+  /** Widens the window for as long as `operateTools` runs, so that the dev tools are present. */
+  async withDevTools(operateTools) {
     const viewport = this.page.viewportSize();
     await this.page.setViewportSize(WIDE_VIEWPORT);
-    await useTools(this.page.getByRole('complementary'));
+    await operateTools(this.page.getByRole('complementary'));
     await this.page.setViewportSize(viewport);
   }
 

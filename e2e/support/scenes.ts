@@ -27,7 +27,7 @@ const BACKUP = encodeBackup(buildSample(400), '2027-01-09T10:00:00.000Z');
 const press = (name) => (app) => app.pressButton(name);
 const openTab = (name) => (app) => app.openTab(name);
 const select = (name) => (app) => app.selectOption(name);
-const useTool = (name) => (app) => app.pressToolButton(name);
+const pressTool = (name) => (app) => app.pressToolButton(name);
 const tapTrack = (value) => (app) => app.tapTrack(value);
 const saveValue = (value) => (app) => app.saveValue(value);
 const typeText = (text) => (app) => app.phone.getByRole('textbox').fill(text);
@@ -74,13 +74,13 @@ export const SCENES = [
   { name: 'log-switched', diary: buildDiary({ pendingMode: 'mood', ...NO_FIRST_ENTRY }), steps: [saveValue(1)], text: 'Now tracking Mood' },
   { name: 'log-slot-ended', diary, steps: [tapTrack(4), (app) => app.moveClockTo('2027-01-10T12:01Z')], text: /^Morning has ended/ },
   { name: 'log-locked', diary: buildDiary({ entries: [buildEntry('2027-01-10', 'pain', 'morning', 3, { tzOffsetMin: 540 })] }), text: /^Already recorded/ },
-  { name: 'log-write-failed', diary, steps: [tapTrack(7), useTool('Fail the next write'), press('Save')], text: /^That wasn’t saved/ },
+  { name: 'log-write-failed', diary, steps: [tapTrack(7), pressTool('Fail the next write'), press('Save')], text: /^That wasn’t saved/ },
   { name: 'log-corrupt-data', diary, extraPairs: [['tidemark:entries:2027-01', '{']], text: /^Part of the diary/ },
 
   { name: 'history-empty', diary, steps: [toHistory], text: 'Log now' },
   { name: 'history-empty-range', diary: buildDiary({ entries: [buildEntry('2026-06-01', 'pain', 'morning', 2)] }), steps: [toHistory], text: 'Show all' },
   { name: 'history-loading', diary: buildSample(30), steps: [tapTrack(1), slowStorage, toHistory], text: 'Loading history…' },
-  { name: 'history-failed', diary: buildSample(30), steps: [tapTrack(1), useTool('Fail the next read'), toHistory], text: 'Try again' },
+  { name: 'history-failed', diary: buildSample(30), steps: [tapTrack(1), pressTool('Fail the next read'), toHistory], text: 'Try again' },
   { name: 'history-1-entry', diary: TODAY_ONLY, steps: [toHistory], text: 'Today' },
   { name: 'history-2-entries', diary: buildDiary({ entries: [buildEntry('2027-01-08', 'pain', 'evening', 0), ...TODAY_ONLY.entries] }), steps: [toHistory], text: 'Today' },
   { name: 'history-7-days', diary: MIXED_WEEK, steps: [toHistory, select('7 days')], text: 'Today' },
@@ -98,7 +98,7 @@ export const SCENES = [
 
   { name: 'settings', diary, steps: [toSettings], text: 'Notifications are allowed' },
   { name: 'settings-pending', diary: buildDiary({ subjectLabel: LONG_LABEL }), steps: [toSettings, select('Mood')], text: 'Next entry' },
-  { name: 'settings-write-failed', diary, steps: [toSettings, useTool('Fail the next write'), select('Mood')], text: /^That wasn’t saved/ },
+  { name: 'settings-write-failed', diary, steps: [toSettings, pressTool('Fail the next write'), select('Mood')], text: /^That wasn’t saved/ },
   { name: 'settings-denied', diary, simulation: { permission: 'denied' }, steps: [toSettings], text: 'Open Settings' },
   { name: 'settings-undetermined', diary, simulation: { permission: 'undetermined' }, steps: [toSettings], text: 'Allow' },
   { name: 'settings-reminders-off', diary: buildDiary({ remindersEnabled: false }), steps: [toSettings], text: 'About Tidemark' },
@@ -111,7 +111,7 @@ export const SCENES = [
   { name: 'label-unsaved', diary, steps: [...toLabel, typeText('Mum'), press('Back')], text: 'Discard' },
   { name: 'delete', diary: MIXED_WEEK, steps: toDelete, text: '11 entries' },
   { name: 'delete-typed', diary: MIXED_WEEK, steps: [...toDelete, typeText('DELETE')], text: 'Delete everything' },
-  { name: 'delete-failed', diary: MIXED_WEEK, steps: [...toDelete, typeText('DELETE'), useTool('Fail the next write'), press('Delete everything')], text: /^Not everything/ },
+  { name: 'delete-failed', diary: MIXED_WEEK, steps: [...toDelete, typeText('DELETE'), pressTool('Fail the next write'), press('Delete everything')], text: /^Not everything/ },
   { name: 'about', diary, steps: [toSettings, press('About Tidemark')], text: /^Version/ },
 ];
 

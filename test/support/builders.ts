@@ -46,3 +46,9 @@ export function buildDiary({
 }
 
 export const NO_FIRST_ENTRY = { firstEntryAt: null, watchHintShown: false };
+
+/** Builds a PickedFile from text or bytes. */
+export function buildFile(content) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return { byteCount: bytes.length, readBytes: async () => bytes };
+}

@@ -1,0 +1,18 @@
+import { resetLocalization } from '../fakes/expoLocalization';
+
+jest.mock('expo-localization', () => jest.requireActual('../fakes/expoLocalization'));
+jest.mock('expo-font', () => ({ useFonts: () => [true, null] }));
+jest.mock('expo-haptics', () => ({
+  NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  resetLocalization();
+});
