@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Dimensions, type LayoutChangeEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createFormats } from '../src/domain/formats';
 import { FormatsContext } from '../src/hooks/useFormats';
@@ -32,7 +32,7 @@ export function DisplayProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <GestureHandlerRootView onLayout={updateSize} style={{ flex: 1, backgroundColor }}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeContext value={theme}>
           <FormatsContext value={formats}>
             <ScreenSizeContext value={size}>{children}</ScreenSizeContext>

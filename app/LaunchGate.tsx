@@ -1,14 +1,14 @@
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Screen } from '../src/components/common/Screen';
 import { LoadingMessage, StatusMessage } from '../src/components/common/StatusMessage';
+import { SPACING } from '../src/constants/spacing';
 import { useAppDispatch, useAppSelector } from '../src/hooks/useAppStore';
+import { useHasElapsed } from '../src/hooks/useHasElapsed';
 import { launchApp } from '../src/store/thunks/lifecycle';
-import { FONT_ASSETS } from './fontAssets';
 import { RootNavigator } from './navigation/RootNavigator';
 
 /** After this long, the loading screen replaces the splash screen. */
@@ -37,20 +37,12 @@ function RenderErrorScreen({ resetErrorBoundary }: FallbackProps): ReactElement 
   );
 }
 
-/** Keeps the splash screen up until the fonts and the diary are loaded, or loading has failed. */
+/** Keeps the splash screen up until the diary is loaded, or loading has failed. */
 export function LaunchGate(): ReactElement | null {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.diary.status);
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const [isSlowLaunch, setIsSlowLaunch] = useState(false);
-  const isLoading = status === 'loading';
-  const hasContent = (areFontsLoaded || fontError !== null) && (!isLoading || isSlowLaunch);
-
-  useEffect(() => {
-    if (!isLoading) return;
-    const timer = setTimeout(() => setIsSlowLaunch(true), SLOW_LAUNCH_MS);
-    return () => clearTimeout(timer);
-  }, [isLoading]);
+  const isSlowLaunch = useHasElapsed(SLOW_LAUNCH_MS, status === 'loading');
+  const hasContent = status !== 'loading' || isSlowLaunch;
 
   useEffect(() => {
     if (hasContent) SplashScreen.hide();
@@ -87,5 +79,5 @@ export function LaunchGate(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: 8 },
+  content: { flexGrow: 1, padding: SPACING.sm },
 });

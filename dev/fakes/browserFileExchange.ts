@@ -1,4 +1,4 @@
-import { captureRef } from 'react-native-view-shot';
+import type * as ViewShot from 'react-native-view-shot';
 
 import type { FileExchange, PickedFile } from '../../src/services/fileExchange';
 
@@ -35,6 +35,9 @@ export function createBrowserFileExchange(beforeShare: () => Promise<void>): Fil
 
     async shareImage(fileName, { view }) {
       await beforeShare();
+      // Required here, because evaluating html2canvas would add to every launch of the preview.
+      // eslint-disable-next-line @typescript-eslint/no-require-imports
+      const { captureRef } = require('react-native-view-shot') as typeof ViewShot;
       downloadFile(fileName, await captureRef(view, { format: 'png', result: 'data-uri' }));
     },
 

@@ -5,10 +5,14 @@ import { SPACING } from '../../constants/spacing';
 import { getRowKey, type HistoryRow } from '../../domain/history';
 import { getYear } from '../../domain/time';
 import type { LocalDate } from '../../domain/types';
+import { useScreenSize } from '../../hooks/useScreenSize';
 import { useTheme } from '../../hooks/useTheme';
 import { ChartCard } from './ChartCard';
-import { buildDayListItems, getDayListMetrics } from './dayListLayout';
+import { buildDayListItems, getDayListMetrics, getRowHeight } from './dayListLayout';
 import { DayRow } from './DayRow';
+
+/** About what the title, the range control, the chart card and the tab bar take. */
+const MIN_NON_LIST_HEIGHT = 520;
 
 interface DayListProps {
   rows: readonly HistoryRow[];
@@ -19,9 +23,11 @@ interface DayListProps {
 /** The chart card, followed by the virtualized rows. */
 export function DayList({ rows, today, onSelectDate }: DayListProps): ReactElement {
   const theme = useTheme();
+  const { height } = useScreenSize();
   const [headerHeight, setHeaderHeight] = useState(0);
   const metrics = useMemo(() => getDayListMetrics(theme), [theme]);
   const items = useMemo(() => buildDayListItems(rows, metrics), [rows, metrics]);
+  const visibleRowCount = Math.ceil((height - MIN_NON_LIST_HEIGHT) / getRowHeight('mood', metrics));
   const hasOtherYear = [rows[0], rows.at(-1)].some(
     (row) => row && getYear(row.localDate) !== getYear(today),
   );
@@ -53,7 +59,7 @@ export function DayList({ rows, today, onSelectDate }: DayListProps): ReactEleme
           <ChartCard rows={rows} today={today} />
         </View>
       }
-      initialNumToRender={7}
+      initialNumToRender={Math.max(2, visibleRowCount)}
       maxToRenderPerBatch={8}
       windowSize={5}
       contentContainerStyle={styles.content}

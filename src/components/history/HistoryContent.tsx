@@ -3,10 +3,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import type { HistoryRange } from '../../domain/history';
 import type { LocalDate } from '../../domain/types';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import type { HistoryState } from '../../hooks/useHistoryRows';
 import { LoadingMessage, StatusMessage } from '../common/StatusMessage';
 import { DayList } from './DayList';
 import { formatRange } from './historyText';
+
+/** A faster load shows no spinner, which would only flash. */
+const SLOW_LOAD_MS = 200;
 
 interface HistoryContentProps {
   history: HistoryState;
@@ -24,7 +28,9 @@ export function HistoryContent({
   onSelectDate,
   onShowAll,
   onOpenLog,
-}: HistoryContentProps): ReactElement {
+}: HistoryContentProps): ReactElement | null {
+  const isSlowLoad = useHasElapsed(SLOW_LOAD_MS, history.status === 'loading');
+  if (history.status === 'loading' && !isSlowLoad) return null;
   if (history.status === 'ready') {
     return <DayList key={range} rows={history.rows} today={today} onSelectDate={onSelectDate} />;
   }
