@@ -1,7 +1,16 @@
 import { useCalendars, useLocales } from 'expo-localization';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Dimensions, type LayoutChangeEvent } from 'react-native';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -20,25 +29,34 @@ export function DisplayProvider({ children }: { children: ReactNode }): ReactEle
     () => createFormats(regionCode, uses24hourClock),
     [regionCode, uses24hourClock],
   );
-  const [size, setSize] = useState<ScreenSize>(() => Dimensions.get('window'));
+  const rootView = useRef<View>(null);
+  const [size, setSize] = useState<ScreenSize | null>(null);
   const backgroundColor = theme.colors.background;
 
   // The native root view shows through during transitions.
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
 
-  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.width !== size.width || layout.height !== size.height) setSize(layout);
-  }
+  const updateSize = useCallback(() => {
+    if (!rootView.current) return;
+    const { width, height } = rootView.current.getBoundingClientRect();
+    setSize((previous) =>
+      previous?.width === width && previous.height === height ? previous : { width, height },
+    );
+  }, []);
+  // Measures before the first frame, which onLayout alone would not.
+  useLayoutEffect(updateSize, [updateSize]);
 
   return (
-    <GestureHandlerRootView onLayout={updateSize} style={{ flex: 1, backgroundColor }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeContext value={theme}>
-          <FormatsContext value={formats}>
-            <ScreenSizeContext value={size}>{children}</ScreenSizeContext>
-          </FormatsContext>
-        </ThemeContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <View ref={rootView} onLayout={updateSize} style={{ flex: 1, backgroundColor }}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemeContext value={theme}>
+            <FormatsContext value={formats}>
+              {size && <ScreenSizeContext value={size}>{children}</ScreenSizeContext>}
+            </FormatsContext>
+          </ThemeContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </View>
   );
 }

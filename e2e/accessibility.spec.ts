@@ -4,6 +4,13 @@ import { expect, test } from './support/preview';
 import { openScene, SCENES } from './support/scenes';
 
 const MIN_TOUCH_SIZE = 44;
+/** A 568-point screen, less its status bar and a 260-point keyboard. */
+const HEIGHT_ABOVE_KEYBOARD = 288;
+const FORM_BUTTONS = {
+  'onboarding-3-too-long': 'Continue',
+  'label-blank': 'Save',
+  'delete-typed': 'Delete everything',
+};
 const CONTROL_SELECTOR =
   'input, [role=button], [role=radio], [role=switch], [role=tab], [role=slider]';
 
@@ -28,6 +35,20 @@ function findSmallControls(page) {
           .map((control) => `small control: ${control.outerHTML}`),
       MIN_TOUCH_SIZE,
     );
+}
+
+for (const scene of SCENES.filter(({ name }) => Object.hasOwn(FORM_BUTTONS, name))) {
+  test(`${scene.name} keeps its field and button above the keyboard at 200%`, async ({
+    app,
+    page,
+  }) => {
+    await openScene(app, scene, 2);
+
+    await page.setViewportSize({ width: 320, height: HEIGHT_ABOVE_KEYBOARD });
+
+    await expect(app.phone.getByRole('textbox')).toBeInViewport({ ratio: 1 });
+    await expect(app.getControl('button', FORM_BUTTONS[scene.name])).toBeInViewport({ ratio: 1 });
+  });
 }
 
 for (const scene of SCENES) {

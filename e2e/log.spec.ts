@@ -50,6 +50,19 @@ test('a zone change while the app is running moves it to that zone’s slot', as
   await expect(app.getControl('heading', 'Evening')).toBeVisible();
 });
 
+test('the first frame is sized from the app’s own view, not the window', async ({ app, page }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await page.addInitScript(() => {
+    new MutationObserver(() => {
+      window.firstSliderWidth ??= document.querySelector('[role=slider]')?.offsetWidth;
+    }).observe(document, { childList: true, subtree: true });
+  });
+
+  await app.open({ diary: buildDiary() });
+
+  await expect.poll(() => page.evaluate(() => window.firstSliderWidth)).toBe(358);
+});
+
 for (const fontScale of [1, 2]) {
   test(`the slider and the button never move at 320 × 568, text ×${fontScale}`, async ({
     app,

@@ -61,7 +61,6 @@ export function DeleteAllScreen(): ReactElement {
     <StackScreen
       footer={
         <>
-          {/* In the footer, so that the keyboard covers neither the field nor its button. */}
           <AppText variant="secondaryStrong" maxScale={1.5}>
             {FIELD_LABEL}
           </AppText>

@@ -2,10 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { AppText } from '../../src/components/common/AppText';
 import { Button } from '../../src/components/common/Button';
+import { CompanionArtwork } from '../../src/components/common/CompanionArtwork';
 import { Notice, WriteErrorNotice } from '../../src/components/common/Notice';
 import { StackScreen } from '../../src/components/common/StackScreen';
 import {
@@ -34,7 +36,10 @@ export function SubjectLabelScreen({ navigation }: StackProps<'SubjectLabel'>): 
     defaultValues: { subjectLabel },
   });
 
-  usePreventRemove(formState.isDirty && status !== 'done', () => setStatus('confirmingDiscard'));
+  usePreventRemove(formState.isDirty && status !== 'done', () => {
+    Keyboard.dismiss();
+    setStatus('confirmingDiscard');
+  });
   // Leaves only after a render has lifted the guard above.
   useEffect(() => {
     if (status === 'done') navigation.goBack();
@@ -60,15 +65,16 @@ export function SubjectLabelScreen({ navigation }: StackProps<'SubjectLabel'>): 
               isAlert
             />
           )}
+          <SubjectLabelField control={control} onSubmit={() => void submitForm()} autoFocus />
           <Button label="Save" onPress={() => void submitForm()} />
         </>
       }
     >
       <Title>{SUBJECT_QUESTION}</Title>
-      <SubjectLabelField control={control} onSubmit={() => void submitForm()} autoFocus />
       <AppText color="secondaryText">
         The name appears on Log and on anything you share, but never in a reminder.
       </AppText>
+      <CompanionArtwork />
     </StackScreen>
   );
 }

@@ -5,12 +5,12 @@ import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { Button } from '../../src/components/common/Button';
+import { CompanionArtwork } from '../../src/components/common/CompanionArtwork';
 import {
   SUBJECT_QUESTION,
   SubjectLabelField,
   type SubjectLabelForm,
 } from '../../src/components/common/SubjectLabelField';
-import { CompanionArtwork } from '../../src/components/onboarding/CompanionArtwork';
 import { OnboardingStep } from '../../src/components/onboarding/OnboardingStep';
 import { optionalSubjectLabelSchema } from '../../src/data/schemas';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
@@ -40,13 +40,17 @@ export function SubjectChoiceScreen({
     <OnboardingStep
       stepNumber={3}
       heading={{ title: SUBJECT_QUESTION, subtitle: 'Yourself, or someone you care for.' }}
-      footer={<Button label="Continue" onPress={() => void submitForm()} />}
+      footer={
+        <>
+          <SubjectLabelField
+            control={control}
+            placeholder={DEFAULT_SETTINGS.subjectLabel}
+            onSubmit={() => void submitForm()}
+          />
+          <Button label="Continue" onPress={() => void submitForm()} />
+        </>
+      }
     >
-      <SubjectLabelField
-        control={control}
-        placeholder={DEFAULT_SETTINGS.subjectLabel}
-        onSubmit={() => void submitForm()}
-      />
       <CompanionArtwork />
     </OnboardingStep>
   );

@@ -86,12 +86,13 @@ export class Preview {
     await expect(this.getText(/^Saved for/)).toBeVisible();
   }
 
-  async completeOnboarding({ mode = 'Pain', finalButton = 'Turn on reminders' } = {}) {
+  async completeOnboarding({ mode = 'Pain', subjectLabel = '' } = {}) {
     await this.pressButton('Get started');
     await this.selectOption(mode);
     await this.pressButton('Continue');
+    await this.getControl('textbox', 'Who are you tracking?').fill(subjectLabel);
     await this.pressButton('Continue');
-    await this.pressButton(finalButton);
+    await this.pressButton('Turn on reminders');
     await expect(this.slider).toBeVisible();
   }
 

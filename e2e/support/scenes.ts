@@ -32,6 +32,8 @@ const tapTrack = (value) => (app) => app.tapTrack(value);
 const saveValue = (value) => (app) => app.saveValue(value);
 const typeText = (text) => (app) => app.phone.getByRole('textbox').fill(text);
 const pickBackup = (content) => (app) => app.pickBackup(content);
+const scrollListToEnd = (app) =>
+  app.phone.getByTestId('day-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
 const slowStorage = (app) =>
   app.withDevTools((tools) => tools.getByLabel('Storage delay').selectOption('1 minute'));
 
@@ -89,10 +91,10 @@ export const SCENES = [
   { name: 'history-frequent-switches', diary: buildSample(90, { runDayCount: 3 }), steps: [toHistory, select('90 days')], text: 'Share' },
   { name: 'history-10-years', diary: buildSample(3652), steps: [toHistory, select('All')], text: 'Share' },
   { name: 'history-10-years-switching', diary: buildSample(3652, { runDayCount: 3 }), steps: [toHistory, select('All')], text: 'Share' },
-  { name: 'history-list', diary: MIXED_WEEK, steps: [toHistory, (app) => app.getControl('button', /^Friday 8/).evaluate((row) => row.scrollIntoView({ block: 'center' }))], text: 'Fri' },
+  { name: 'history-list', diary: MIXED_WEEK, steps: [toHistory, scrollListToEnd], text: '5 Jan' },
   { name: 'history-sharing', diary: MIXED_WEEK, steps: [toHistory, slowStorage, press('Share')], text: 'Preparing…' },
   { name: 'history-share-failed', diary: MIXED_WEEK, simulation: { nextFault: 'share' }, steps: [toHistory, press('Share')], text: /^The image couldn’t/ },
-  { name: 'day-past', diary: MIXED_WEEK, steps: [toHistory, press(/^Wednesday 6/)], text: '20:05 · From watch' },
+  { name: 'day-past', diary: MIXED_WEEK, steps: [toHistory, scrollListToEnd, press(/^Wednesday 6/)], text: '20:05 · From watch' },
   { name: 'day-both-modes', diary: MIXED_WEEK, steps: [toHistory, press(/^Saturday 9 January. Mood/)], text: '9 January 2027' },
   { name: 'day-today', diary: TODAY_ONLY, time: '2027-01-10T13:00Z', steps: [toHistory, press(/^Sunday 10/)], text: 'Open now' },
 

@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { resetLocalization } from '../fakes/expoLocalization';
 
 jest.mock('expo-localization', () => jest.requireActual('../fakes/expoLocalization'));
@@ -11,6 +13,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset's mock View has no layout.
+View.prototype.getBoundingClientRect = () => ({ width: 390, height: 844 });
 
 beforeEach(() => {
   jest.clearAllMocks();

@@ -15,7 +15,7 @@ export function InlineAction({ label, onPress }: Action): ReactElement {
   const { isLargeText } = useTheme();
   return (
     <Touchable onPress={onPress} style={[styles.action, isLargeText && styles.ownLine]}>
-      <AppText variant="secondaryStrong" color="accent">
+      <AppText variant="secondaryStrong" color="accent" maxScale={1.6}>
         {label}
       </AppText>
     </Touchable>

@@ -10,6 +10,9 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { InlineAction, type Action } from './InlineAction';
 
+/** A notice can stand in a pinned footer, which must leave room for its buttons. */
+const MAX_NOTICE_SCALE = 1.6;
+
 interface NoticeProps {
   text: string;
   icon: IconName;
@@ -39,8 +42,13 @@ export function Notice({
         },
       ]}
     >
-      <Icon name={icon} size={20} color={tone} />
-      <AppText role={isAlert ? 'alert' : undefined} variant="secondaryStrong" style={styles.text}>
+      {!isLargeText && <Icon name={icon} size={20} color={tone} />}
+      <AppText
+        role={isAlert ? 'alert' : undefined}
+        variant="secondaryStrong"
+        maxScale={MAX_NOTICE_SCALE}
+        style={styles.text}
+      >
         {text}
       </AppText>
       {action && <InlineAction {...action} />}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ interface StackScreenProps {
   children: ReactNode;
   /** Centred beside the back button. */
   headerContent?: ReactNode;
-  /** Pinned to the bottom, and kept above the keyboard. */
+  /** Pinned to the bottom and kept above the keyboard, so text fields belong here. */
   footer?: ReactNode;
   padding?: number;
 }
@@ -24,6 +24,8 @@ export function StackScreen({
   padding = SPACING.lg,
 }: StackScreenProps): ReactElement {
   const navigation = useNavigation();
+  const { key } = useRoute();
+  const isFirstRoute = useNavigationState((state) => state.routes[0]?.key === key);
   const { bottom } = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: Math.max(bottom, SPACING.md) };
 
@@ -33,7 +35,7 @@ export function StackScreen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[styles.header, { paddingHorizontal: padding }]}>
           <View style={styles.headerContent}>{headerContent}</View>
-          {navigation.canGoBack() && (
+          {!isFirstRoute && (
             <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
           )}
         </View>

@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { AppText, getTextStyle } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
-  /** The accessible name. The caller shows the same text above the field. */
+  /** The accessible name. The caller also shows it on screen. */
   label: string;
   error?: string;
   hint?: string;
@@ -45,6 +45,7 @@ export function TextField({ label, error, hint, ...inputProps }: TextFieldProps)
         <AppText
           role={error ? 'alert' : undefined}
           variant="secondary"
+          maxScale={1.5}
           color={error ? 'danger' : 'secondaryText'}
         >
           {message}

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { getScaleLevel } from '../../constants/scales';
 import { SLOT_NAMES } from '../../constants/slots';
@@ -62,8 +62,9 @@ export function CheckInForm(): ReactElement {
     });
   }
 
-  function revealMessage(): void {
-    if (hasMessage) scrollView.current?.scrollToEnd({ animated: false });
+  /** At large text sizes the messages can start below the visible part. */
+  function revealMessages({ nativeEvent }: LayoutChangeEvent): void {
+    scrollView.current?.scrollTo({ y: nativeEvent.layout.y - SPACING.xs, animated: false });
   }
 
   const levelProps = { level, numericDisplay, isDisabled: isLocked, onChange: changeValue };
@@ -72,25 +73,31 @@ export function CheckInForm(): ReactElement {
       <ScrollView
         ref={scrollView}
         alwaysBounceVertical={false}
-        onContentSizeChange={revealMessage}
         contentContainerStyle={[styles.content, (isShort || isLargeText) && styles.compactContent]}
       >
         <LogHeader />
         <CorruptDataNotice />
         <PendingSwitchBanner />
         <LevelDisplay {...levelProps} hasDescription={!confirmation} />
-        {isLocked && (
-          <Notice icon="airplane-outline" text="Already recorded before your time zone changed" />
+        {hasMessage && (
+          <View onLayout={revealMessages} style={styles.messages}>
+            {isLocked && (
+              <Notice
+                icon="airplane-outline"
+                text="Already recorded before your time zone changed"
+              />
+            )}
+            {endedSlot && (
+              <Notice
+                icon="time-outline"
+                text={`${SLOT_NAMES[endedSlot]} has ended. This will be saved as ${SLOT_NAMES[currentSlot.slot]}.`}
+                isAlert
+              />
+            )}
+            {saveAction.hasFailed && !isLocked && <WriteErrorNotice />}
+            {confirmation && <ConfirmationCard {...confirmation} />}
+          </View>
         )}
-        {endedSlot && (
-          <Notice
-            icon="time-outline"
-            text={`${SLOT_NAMES[endedSlot]} has ended. This will be saved as ${SLOT_NAMES[currentSlot.slot]}.`}
-            isAlert
-          />
-        )}
-        {saveAction.hasFailed && !isLocked && <WriteErrorNotice />}
-        {confirmation && <ConfirmationCard {...confirmation} />}
       </ScrollView>
       <View style={[styles.controls, isShort && styles.compactControls]}>
         <LevelSlider {...levelProps} width={width - 2 * SPACING.lg} />
@@ -114,6 +121,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   compactContent: { gap: 6, paddingTop: SPACING.sm },
+  messages: { gap: SPACING.sm },
   controls: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

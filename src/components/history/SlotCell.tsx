@@ -49,9 +49,15 @@ export function SlotCell({ slot, entry, metrics }: SlotCellProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  cell: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.cell },
+  cell: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.cell,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
   inRow: { flex: 1, justifyContent: 'center', gap: 3 },
   stacked: { paddingHorizontal: SPACING.md, gap: SPACING.sm },
-  blank: { borderWidth: 1, borderStyle: 'dashed' },
+  blank: { borderStyle: 'dashed' },
   slotName: { flex: 1 },
 });

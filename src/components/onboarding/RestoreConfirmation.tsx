@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { Diary } from '../../domain/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -8,9 +8,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { waitForFrame } from '../../services/waitForFrame';
 import { restoreBackup } from '../../store/thunks/backup';
 import { Button } from '../common/Button';
+import { CompanionArtwork } from '../common/CompanionArtwork';
 import { ErrorNotice } from '../common/Notice';
 import { BackupPreview } from './BackupPreview';
-import { CompanionArtwork } from './CompanionArtwork';
 import { OnboardingStep } from './OnboardingStep';
 import { ProgressBar } from './ProgressBar';
 
@@ -33,6 +33,7 @@ export function RestoreConfirmation({
   useAnnouncement(isRunning ? 'Restoring the diary' : TITLE);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       if (!isRunning) onCancel();
       return true;

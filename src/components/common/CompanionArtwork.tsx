@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Expression } from '../common/Expression';
+import { Expression } from './Expression';
 
-/** Two pebbles side by side, centred in the space that a step leaves free. */
+/** Two pebbles side by side, centred in the space that a screen leaves free. */
 export function CompanionArtwork(): ReactElement {
   return (
     <View style={styles.artwork}>
