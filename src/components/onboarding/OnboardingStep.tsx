@@ -58,7 +58,9 @@ export function OnboardingStep({
       {heading && (
         <View style={[styles.heading, !isShort && styles.spaciousHeading]}>
           <Title>{heading.title}</Title>
-          <AppText color="secondaryText">{heading.subtitle}</AppText>
+          <AppText color="secondaryText" maxScale={1.5}>
+            {heading.subtitle}
+          </AppText>
         </View>
       )}
       {children}
