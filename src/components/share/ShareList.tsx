@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity, TINT_OPACITY } from '../../constants/colors';
+import { MODE_NAMES } from '../../constants/modes';
 import { SHARE_IMAGE_COLUMN_COUNT, SHARE_IMAGE_ROWS_PER_COLUMN } from '../../constants/shareImage';
 import { MODE_SLOTS, SLOT_NAMES } from '../../constants/slots';
 import { SPACING } from '../../constants/spacing';
@@ -81,7 +82,7 @@ export function ShareList({ rows, today }: ShareListProps): ReactElement {
           <View key={mode} style={styles.legendItem}>
             <ModeMark mode={mode} />
             <AppText variant="captionStrong" color={mode}>
-              {MODE_SLOTS[mode].map((slot) => SLOT_NAMES[slot]).join(' | ')}
+              {`${MODE_NAMES[mode]} cells: ${MODE_SLOTS[mode].map((slot) => SLOT_NAMES[slot]).join(', ')}`}
             </AppText>
           </View>
         ))}
