@@ -53,21 +53,21 @@ for (const [dayCount, range] of [
 test('watch and dev tools', async ({ app, page }) => {
   const watch = app.getRegion('Watch');
   const pressOnWatch = (name) => watch.getByRole('button', { name }).click();
-  const capture = (name) =>
+  const captureWatch = (name) =>
     page.getByTestId('watch-face').screenshot({ path: `screenshots/watch/${name}.png` });
   await page.setViewportSize(WIDE_VIEWPORT);
   await app.open({ diary: buildDiary(NO_FIRST_ENTRY) });
-  await capture('not-set-up');
+  await captureWatch('not-set-up');
   await app.saveValue(4);
-  await capture('log');
+  await captureWatch('log');
   await page.screenshot({ path: 'screenshots/dev-tools.png' });
   await pressOnWatch('Save on watch');
-  await capture('saved');
+  await captureWatch('saved');
   await pressOnWatch('Done');
   await watch.getByRole('switch').uncheck();
   await pressOnWatch('Save on watch');
-  await capture('waiting');
+  await captureWatch('waiting');
   await app.moveClockTo('2027-01-10T12:05Z');
   await watch.getByRole('switch').check();
-  await capture('rejected');
+  await captureWatch('rejected');
 });

@@ -37,8 +37,8 @@ export function createFaultyStorage(pairs) {
     /** Suspends every call until the returned function runs. */
     suspendCalls() {
       let resume;
-      const gate = new Promise((resolve) => (resume = resolve));
-      intercept = () => gate;
+      const suspension = new Promise((resolve) => (resume = resolve));
+      intercept = () => suspension;
       return resume;
     },
     clearFaults() {

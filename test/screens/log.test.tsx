@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildEntry, NO_FIRST_ENTRY } from '../support/builders';
 import { createPhone } from '../support/phone';
@@ -45,6 +46,16 @@ test('− and + change the drawing, with one haptic a step', async () => {
 
   expect(screen.getByTestId('pain-1', { includeHiddenElements: true })).toBeOnTheScreen();
   expect(Haptics.selectionAsync).toHaveBeenCalledTimes(3);
+});
+
+test('a drag on the track selects the value under the finger', async () => {
+  await renderApp();
+
+  // The thumb's centre runs from 26 to 332, so 240 is at 7.
+  const events = [{ x: 26 }, { x: 120 }, { x: 240 }];
+  await runAndSettle(() => fireGestureHandler(getByGestureTestId('level-slider'), events));
+
+  expect(getSliderValue()).toBe(7);
 });
 
 test('a screen reader cannot step below 0', async () => {

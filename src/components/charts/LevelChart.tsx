@@ -99,7 +99,6 @@ export const LevelChart = memo(function LevelChart({
               strokeDasharray="3 4"
             />
             <Path
-              testID="chart-dividers"
               d={model.dividers.map(({ x }) => `M${x} 2V${height - 2}`).join('')}
               stroke={colors.secondaryText}
               strokeOpacity={model.dividers.length > 4 ? 0.4 : 0.9}
