@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { SLOT_NAMES, type SlotId } from '../../src/constants/slots';
+import { formatReminderTitle, SLOT_NAMES, type SlotId } from '../../src/constants/slots';
 import { getDiaryDate } from '../../src/domain/time';
 import { clock, reminderScheduler } from '../environment';
 import { getNextFiring } from '../fakes/fakeReminderScheduler';
@@ -44,7 +44,7 @@ export function ReminderPanels(): ReactElement {
               () => fireReminder(slotId),
             ]),
             ...delivered.map((slotId) => [
-              `Tap “${SLOT_NAMES[slotId]} check-in”`,
+              `Tap “${formatReminderTitle(slotId)}”`,
               () => reminderScheduler.tapReminder(),
             ]),
           ])}

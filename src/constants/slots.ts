@@ -26,3 +26,8 @@ export const MODE_SLOTS: Record<Mode, readonly SlotId[]> = {
   pain: ['morning', 'midday', 'evening'],
   mood: ['day', 'evening'],
 };
+
+/** A reminder appears on the lock screen, so its title names the slot and nothing else. */
+export function formatReminderTitle(slot: SlotId): string {
+  return `${SLOT_NAMES[slot]} check-in`;
+}

@@ -6,6 +6,12 @@ import type { CheckIn, Entry, OffsetDateTime, SlotKey, YearMonth } from './types
 /** A larger offset difference than a daylight-saving change means travel. */
 const MAX_DST_SHIFT_MIN = 60;
 
+export function getRecordingTime(
+  record: Pick<Entry, 'recordedAt' | 'tzOffsetMin'>,
+): OffsetDateTime {
+  return { epochMs: Date.parse(record.recordedAt), tzOffsetMin: record.tzOffsetMin };
+}
+
 export function findEntry(entries: readonly Entry[], key: SlotKey): Entry | undefined {
   return entries.find((entry) => isSameSlot(entry, key));
 }

@@ -1,4 +1,4 @@
-import { findEntry, isSlotOpen } from './entries';
+import { findEntry, getRecordingTime, isSlotOpen } from './entries';
 import { getEffectiveMode, isBeforeModeSelection } from './modeSwitch';
 import { isSlotCurrent } from './slots';
 import { isBefore, MINUTE_MS } from './time';
@@ -7,8 +7,13 @@ import type { EntryMessage, EntryResult } from './watchMessages';
 
 const MAX_CLOCK_SKEW_MS = 2 * MINUTE_MS;
 
-export function toCheckIn({ mode, value, recordedAt, tzOffsetMin }: EntryMessage): CheckIn {
-  return { mode, value, time: { epochMs: Date.parse(recordedAt), tzOffsetMin }, source: 'watch' };
+export function toCheckIn(message: EntryMessage): CheckIn {
+  return {
+    mode: message.mode,
+    value: message.value,
+    time: getRecordingTime(message),
+    source: 'watch',
+  };
 }
 
 /**
@@ -21,7 +26,7 @@ export function evaluateWatchEntry(
   settings: Settings,
   entries: readonly Entry[],
 ): EntryResult | 'store' {
-  const { time } = toCheckIn(message);
+  const time = getRecordingTime(message);
   if (!isSlotCurrent(message, time)) return 'invalid';
   if (time.epochMs > receivedAt.epochMs + MAX_CLOCK_SKEW_MS) return 'invalid';
 

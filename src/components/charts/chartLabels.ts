@@ -1,8 +1,8 @@
-import { MODE_NAMES, type Mode } from '../../constants/modes';
+import { formatModeChange, type Mode } from '../../constants/modes';
 import type { ChartDivider } from '../../domain/chart';
 import type { DateStyle, Formats } from '../../domain/formats';
 import type { HistoryRow } from '../../domain/history';
-import { addDays, getYear } from '../../domain/time';
+import { addDays } from '../../domain/time';
 import type { LocalDate } from '../../domain/types';
 
 /** An upper bound on the average glyph width of caption text at font scale 1. */
@@ -47,9 +47,7 @@ function removeCollisions(labels: ChartLabel[]): ChartLabel[] {
 
 function getDateStyle(firstDate: LocalDate, lastDate: LocalDate, today: LocalDate): DateStyle {
   if (firstDate > addDays(today, -7) && lastDate <= today) return 'shortWeekday';
-  if (firstDate < addDays(lastDate, -300)) return 'shortMonthYear';
-  const isCurrentYear = [firstDate, lastDate].every((date) => getYear(date) === getYear(today));
-  return isCurrentYear ? 'shortDate' : 'shortDateYear';
+  return firstDate < addDays(lastDate, -300) ? 'shortMonthYear' : 'shortDate';
 }
 
 /** Returns as many evenly spread date labels as fit, including the first and last rows. */
@@ -64,8 +62,8 @@ export function buildDateLabels(
   function createRowLabel(index: number): ChartLabel {
     const date = rows[index]?.localDate ?? today;
     const text =
-      style === 'shortDateYear'
-        ? formats.formatRecentDate(date, 'shortDate', today)
+      style === 'shortDate'
+        ? formats.formatRecentDate(date, style, today)
         : formats.formatDate(date, style);
     return createLabel(text, ((index + 0.5) * area.plotWidth) / rows.length, area);
   }
@@ -85,7 +83,7 @@ export function buildDateLabels(
 export function buildDividerLabels(dividers: ChartDivider[], area: LabelArea): ChartLabel[] {
   if (dividers.length > MAX_DIVIDER_LABEL_COUNT) return [];
   const labels = dividers
-    .map(({ x, mode }) => ({ ...createLabel(`Switched to ${MODE_NAMES[mode]}`, x, area), mode }))
+    .map(({ x, mode }) => ({ ...createLabel(formatModeChange(mode), x, area), mode }))
     .filter(({ left, width }) => {
       const coveredDividers = dividers.filter(({ x }) => x >= left && x <= left + width);
       return coveredDividers.length === 1;

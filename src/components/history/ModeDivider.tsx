@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { applyOpacity } from '../../constants/colors';
-import { MODE_NAMES, type Mode } from '../../constants/modes';
+import { formatModeChange, type Mode } from '../../constants/modes';
 import { SPACING } from '../../constants/spacing';
 import { useTheme } from '../../hooks/useTheme';
 import { AppText } from '../common/AppText';
@@ -16,7 +16,7 @@ export function ModeDivider({ mode, height }: { mode: Mode; height: number }): R
       <View style={lineStyle} />
       <Icon name="swap-horizontal" size={15} color={mode} />
       <AppText variant="secondaryStrong" color={mode} maxScale={1.6}>
-        {`Switched to ${MODE_NAMES[mode]}`}
+        {formatModeChange(mode)}
       </AppText>
       <View style={lineStyle} />
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatLevel, getScaleLevel } from '../../constants/scales';
 import { SLOT_NAMES } from '../../constants/slots';
 import { RADIUS, SPACING } from '../../constants/spacing';
+import { getRecordingTime } from '../../domain/entries';
 import { isSlotCurrent, isSlotLaterToday } from '../../domain/slots';
 import { getTimeOfDay } from '../../domain/time';
 import type { Entry, SlotKey } from '../../domain/types';
@@ -52,8 +53,8 @@ export function EntryCard({ entry }: { entry: Entry }): ReactElement {
   const { formatTime } = useFormats();
   const drawingSize = useDrawingSize();
   const { numericDisplay } = useAppSelector(selectSettings);
-  const { mode, value, tzOffsetMin } = entry;
-  const time = formatTime(getTimeOfDay({ epochMs: Date.parse(entry.recordedAt), tzOffsetMin }));
+  const { mode, value } = entry;
+  const time = formatTime(getTimeOfDay(getRecordingTime(entry)));
 
   return (
     <Card accessible style={[styles.card, isLargeText && styles.wrapped]}>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DARK_PALETTE } from '../../constants/colors';
-import { SLOT_NAMES } from '../../constants/slots';
+import { formatReminderTitle } from '../../constants/slots';
 import { RADIUS, SPACING } from '../../constants/spacing';
 import type { ReminderSlot } from '../../domain/types';
 import { useFormats } from '../../hooks/useFormats';
@@ -23,7 +23,7 @@ export function ReminderPreview({ slots }: { slots: ReminderSlot[] }): ReactElem
             <Expression mode="mood" value={6} size={30} />
           </View>
           <AppText variant="bodyStrong" maxScale={1.4} style={styles.title}>
-            {`${SLOT_NAMES[id]} check-in`}
+            {formatReminderTitle(id)}
           </AppText>
           <AppText variant="secondary" color="secondaryText" maxScale={1.4}>
             {formatTime(time)}

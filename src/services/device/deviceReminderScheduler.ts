@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { SLOT_NAMES } from '../../constants/slots';
+import { formatReminderTitle } from '../../constants/slots';
 import type { Clock } from '../clock';
 import type { PermissionStatus, ReminderScheduler } from '../reminderScheduler';
 import { buildReminderTriggers } from './reminderTriggers';
@@ -63,8 +63,7 @@ export function createDeviceReminderScheduler(clock: Clock): ReminderScheduler {
       if ((await getPermission()) !== 'granted') return null;
       await createAndroidChannel();
       const id = `reminder-${slotId}`;
-      // The text appears on the lock screen, so it names the slot and nothing else.
-      const content = { title: `${SLOT_NAMES[slotId]} check-in`, sound: true };
+      const content = { title: formatReminderTitle(slotId), sound: true };
       try {
         const triggers = buildReminderTriggers(clock, time, skipLocalDate);
         for (const [index, trigger] of triggers.entries()) {

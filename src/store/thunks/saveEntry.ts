@@ -8,8 +8,7 @@ import type { AppThunk } from '../createStore';
 import { clockRead } from '../deviceSlice';
 import { selectCurrentSlot, selectSettings } from '../selectors';
 import { rethrowStorageError } from './loading';
-import { clearDeliveredReminders, reconcileReminders } from './reminders';
-import { writeCheckIn } from './writes';
+import { writeCheckIn } from './writeCheckIn';
 
 /**
  * Stores `value` in the slot that is current at the call. `mode` is the scale that was on screen.
@@ -44,8 +43,5 @@ export function saveEntry(mode: Mode, value: number): AppThunk {
         );
       })
       .catch((error: unknown) => dispatch(rethrowStorageError(error)));
-
-    void dispatch(clearDeliveredReminders());
-    void dispatch(reconcileReminders());
   };
 }

@@ -11,8 +11,7 @@ import { confirmationDismissed } from '../confirmationSlice';
 import type { AppThunk } from '../createStore';
 import { selectEffectiveMode, selectSettings } from '../selectors';
 import { refreshTime } from './loading';
-import { clearDeliveredReminders, reconcileReminders } from './reminders';
-import { writeCheckIn } from './writes';
+import { writeCheckIn } from './writeCheckIn';
 
 function applyWatchEntry(
   message: EntryMessage,
@@ -32,8 +31,6 @@ function applyWatchEntry(
       const writeTime = clock.getCurrentTime();
       await dispatch(writeCheckIn(writer, toCheckIn(message), monthEntries, writeTime));
       dispatch(confirmationDismissed());
-      void dispatch(clearDeliveredReminders());
-      void dispatch(reconcileReminders());
       return 'saved';
     });
 }
