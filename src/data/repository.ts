@@ -3,6 +3,7 @@ import type { KeyValueStorage } from '../services/keyValueStorage';
 import { DiaryReader } from './diaryReader';
 import { DiaryWriter } from './diaryWriter';
 import { createSerialQueue } from './serialQueue';
+import { NewerVersionError } from './storedValues';
 
 export interface StorageAccess {
   reader: DiaryReader;
@@ -17,13 +18,29 @@ export interface Repository {
   enqueue: <Result>(task: (access: StorageAccess) => Promise<Result>) => Promise<Result>;
 }
 
+interface RepositoryListeners {
+  onCorruptValue: () => void;
+  /** Called before a task rejects with NewerVersionError. */
+  onNewerVersion: () => void;
+}
+
 export function createRepository(
   storage: KeyValueStorage,
   clock: Clock,
-  onCorruptValue: () => void,
+  { onCorruptValue, onNewerVersion }: RepositoryListeners,
 ): Repository {
   const queue = createSerialQueue();
   const writer = new DiaryWriter(storage);
   const reader = new DiaryReader(storage, writer, clock, onCorruptValue);
-  return { enqueue: (task) => queue(() => task({ reader, writer })) };
+  return {
+    enqueue: (task) =>
+      queue(async () => {
+        try {
+          return await task({ reader, writer });
+        } catch (error) {
+          if (error instanceof NewerVersionError) onNewerVersion();
+          throw error;
+        }
+      }),
+  };
 }

@@ -12,7 +12,7 @@ import { createSerialQueue, type SerialQueue } from '../data/serialQueue';
 import type { Adapters } from '../services/adapters';
 import { confirmationSlice } from './confirmationSlice';
 import { deviceSlice } from './deviceSlice';
-import { corruptDataFound, diarySlice } from './diarySlice';
+import { corruptDataFound, diarySlice, loadFailed } from './diarySlice';
 import { entriesSlice } from './entriesSlice';
 
 export type StoreAdapters = Omit<Adapters, 'fontScale' | 'TimePicker'>;
@@ -38,8 +38,9 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
 export function createStore(adapters: StoreAdapters): AppStore {
   const services: ThunkServices = {
     ...adapters,
-    repository: createRepository(adapters.storage, adapters.clock, () => {
-      store.dispatch(corruptDataFound());
+    repository: createRepository(adapters.storage, adapters.clock, {
+      onCorruptValue: () => void store.dispatch(corruptDataFound()),
+      onNewerVersion: () => void store.dispatch(loadFailed('updateRequired')),
     }),
     reminderQueue: createSerialQueue(),
     watchQueue: createSerialQueue(),

@@ -246,6 +246,15 @@ describe('rule 32', () => {
   });
 });
 
+test('rule 34: an entry for a month in a newer format asks for an update', async () => {
+  const storedValues = { 'tidemark:entries:2026-12': '{"version":2,"data":[]}' };
+  const app = await launchStore({ storedValues });
+
+  await deliverMessage(app, buildMessage('09:59', 4, { localDate: '2026-12-31' }));
+
+  expect(app.getState().diary.status).toBe('updateRequired');
+});
+
 describe('a failed write', () => {
   async function deliverWithFailure() {
     const app = await launchStore();

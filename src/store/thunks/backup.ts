@@ -4,18 +4,15 @@ import { getCalendarDate, toIsoDateTime } from '../../domain/time';
 import type { Diary } from '../../domain/types';
 import type { AppThunk } from '../createStore';
 import { diaryLoaded } from '../diarySlice';
-import { rethrowStorageError } from './loading';
 
 /** Returns the whole diary, read from storage. */
 export function readDiary(): AppThunk<Promise<Diary>> {
-  return (dispatch, getState, { repository }) =>
-    repository
-      .enqueue(async ({ reader }) => {
-        const { settings, reminderSlots } = getState().diary;
-        const entries = await reader.readEntries([...getState().entries.storedMonths].sort());
-        return { settings, reminderSlots, entries };
-      })
-      .catch((error: unknown) => dispatch(rethrowStorageError(error)));
+  return (_dispatch, getState, { repository }) =>
+    repository.enqueue(async ({ reader }) => {
+      const { settings, reminderSlots } = getState().diary;
+      const entries = await reader.readEntries([...getState().entries.storedMonths].sort());
+      return { settings, reminderSlots, entries };
+    });
 }
 
 export function shareBackup(): AppThunk {

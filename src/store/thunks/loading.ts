@@ -12,14 +12,6 @@ function reportLoadFailure(error: unknown): AppThunk<void> {
   };
 }
 
-/** Blocks the app behind the update screen if `error` is a NewerVersionError, and rethrows. */
-export function rethrowStorageError(error: unknown): AppThunk<never> {
-  return (dispatch) => {
-    if (error instanceof NewerVersionError) dispatch(reportLoadFailure(error));
-    throw error;
-  };
-}
-
 /** Loads the settings, reminder slots and current month. A failure sets the diary's status. */
 export function loadDiary(): AppThunk {
   return (dispatch, _getState, { repository, clock }) =>
@@ -46,10 +38,7 @@ function loadMonths(isRequired: (month: YearMonth) => boolean): AppThunk {
 }
 
 export function loadEntriesSince(startDate: LocalDate): AppThunk {
-  return (dispatch) =>
-    dispatch(loadMonths((month) => month >= getMonth(startDate))).catch((error: unknown) =>
-      dispatch(rethrowStorageError(error)),
-    );
+  return loadMonths((month) => month >= getMonth(startDate));
 }
 
 /** Reads the clock, and loads the month that it has moved into if that is stored but not loaded. */

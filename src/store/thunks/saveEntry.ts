@@ -7,7 +7,6 @@ import { confirmationDismissed, saveConfirmed } from '../confirmationSlice';
 import type { AppThunk } from '../createStore';
 import { clockRead } from '../deviceSlice';
 import { selectCurrentSlot, selectSettings } from '../selectors';
-import { rethrowStorageError } from './loading';
 import { writeCheckIn } from './writeCheckIn';
 
 /**
@@ -22,26 +21,24 @@ export function saveEntry(mode: Mode, value: number): AppThunk {
     dispatch(clockRead(time));
     dispatch(confirmationDismissed());
 
-    await repository
-      .enqueue(async ({ reader, writer }) => {
-        const monthEntries = await reader.readEntries([getMonth(slotKey.localDate)]);
-        const storedEntry = findEntry(monthEntries, slotKey);
-        if (storedEntry && !isSlotOpen(storedEntry, time)) {
-          throw new Error(`Slot ${formatSlotKey(slotKey)} has ended at its entry's tzOffsetMin`);
-        }
+    await repository.enqueue(async ({ reader, writer }) => {
+      const monthEntries = await reader.readEntries([getMonth(slotKey.localDate)]);
+      const storedEntry = findEntry(monthEntries, slotKey);
+      if (storedEntry && !isSlotOpen(storedEntry, time)) {
+        throw new Error(`Slot ${formatSlotKey(slotKey)} has ended at its entry's tzOffsetMin`);
+      }
 
-        const before = selectSettings(getState());
-        const entry = await dispatch(writeCheckIn(writer, checkIn, monthEntries, time));
-        const after = selectSettings(getState());
-        dispatch(
-          saveConfirmed({
-            entry,
-            hasSwitchedMode: after.mode !== before.mode,
-            hasWatchHint: after.watchHintShown !== before.watchHintShown,
-            displaySlot: selectCurrentSlot(getState()),
-          }),
-        );
-      })
-      .catch((error: unknown) => dispatch(rethrowStorageError(error)));
+      const before = selectSettings(getState());
+      const entry = await dispatch(writeCheckIn(writer, checkIn, monthEntries, time));
+      const after = selectSettings(getState());
+      dispatch(
+        saveConfirmed({
+          entry,
+          hasSwitchedMode: after.mode !== before.mode,
+          hasWatchHint: after.watchHintShown !== before.watchHintShown,
+          displaySlot: selectCurrentSlot(getState()),
+        }),
+      );
+    });
   };
 }
